@@ -1,0 +1,50 @@
+/** Packages that ship only as ES modules or as source. */
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@?expo',
+  'nativewind',
+  '@shopify/flash-list',
+  '@gorhom',
+  'd3-',
+  'internmap',
+];
+
+const shared = {
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/support/emptyModule.js',
+    '^@/(.*)$': '<rootDir>/$1',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+};
+
+/** Screens and adapters run once as an iPhone and once as an Android phone. */
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupPhone.ts'],
+  testMatch: ['<rootDir>/test/{screens,adapters}/**/*.test.{ts,tsx}'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+      testMatch: ['<rootDir>/test/{rules,utils,transfer,actions}/**/*.test.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,69 @@
+import { addDays, type Day, DAYS_PER_MONTH } from './calendar';
+import { chargeFor } from './figures';
+import type { Lease } from './records';
+import type { LeaseStanding, Verdict } from './standing';
+
+/** The distance left, spread from the last lease reading to the end of the contract. */
+export interface Budget {
+  distance: number;
+  days: number;
+  perDay: number;
+  perWeek: number;
+  perMonth: number;
+}
+
+/** The way back for a car that is over pace but not yet over the cap. */
+export interface Recovery {
+  /** Counted from the last lease reading. */
+  parkedDays: number;
+  backOnPace: Day;
+  capRunsOut: Day;
+}
+
+export interface Plan {
+  lease: Lease;
+  verdict: Verdict;
+  budget: Budget;
+  recovery: Recovery | null;
+}
+
+export interface TripCheck {
+  /** At the contract's end, trip included. Negative within the cap. */
+  excess: number;
+  charge: number | null;
+  addedCharge: number | null;
+}
+
+/** Null while there is nothing to plan from, or no time left to plan for. */
+export function planAhead({ lease, state, verdict }: LeaseStanding): Plan | null {
+  if (!verdict || state === 'ended' || verdict.elapsedDays === verdict.totalDays) return null;
+  return { lease, verdict, budget: budgetFrom(verdict), recovery: recoveryFrom(lease, verdict) };
+}
+
+/** A trip on top of the usual driving. */
+export function checkTrip({ lease, verdict }: Plan, trip: number): TripCheck {
+  const excess = verdict.projectedExcess + trip;
+  const charge = chargeFor(lease, excess);
+  const addedCharge = charge === null ? null : charge - (verdict.projectedCharge ?? 0);
+  return { excess, charge, addedCharge };
+}
+
+function budgetFrom({ remaining, totalDays, elapsedDays }: Verdict): Budget {
+  const distance = Math.max(0, remaining);
+  const days = totalDays - elapsedDays;
+  // A period longer than the time left gets no more than the distance left.
+  const share = (period: number): number => Math.floor((distance * Math.min(period, days)) / days);
+  return { distance, days, perDay: share(1), perWeek: share(7), perMonth: share(DAYS_PER_MONTH) };
+}
+
+function recoveryFrom({ cap, startDate }: Lease, verdict: Verdict): Recovery | null {
+  const { overPace, used, totalDays, elapsedDays } = verdict;
+  if (!overPace || used > cap) return null;
+
+  const onPaceAfter = Math.ceil((used * totalDays) / cap);
+  return {
+    parkedDays: onPaceAfter - elapsedDays,
+    backOnPace: addDays(startDate, onPaceAfter),
+    capRunsOut: addDays(startDate, Math.ceil((cap * Math.max(elapsedDays, 1)) / used)),
+  };
+}
