@@ -22,3 +22,10 @@ export function inGarageOrder(records: readonly VehicleRecord[]): VehicleRecord[
   const key = ({ vehicle }: VehicleRecord): string => vehicle.createdAt + vehicle.id;
   return [...records].sort((a, b) => (key(a) < key(b) ? -1 : 1));
 }
+
+export function findRecord(
+  records: readonly VehicleRecord[],
+  id: string | null | undefined,
+): VehicleRecord | undefined {
+  return records.find(({ vehicle }) => vehicle.id === id);
+}
