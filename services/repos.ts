@@ -29,7 +29,7 @@ export type Written<Refusal = never> = Promise<Outcome<VehicleRecord, Refusal | 
 export interface VehicleRepo {
   /** The last confirmed state, in the Garage's order. An unchanged record keeps its identity. */
   list(): Promise<StoredGarage>;
-  /** `current` is null for a new vehicle. Returning `current` itself writes nothing. */
+  /** `current` is null for a new vehicle. */
   write<Refusal>(
     id: string,
     change: (current: VehicleRecord | null) => Outcome<VehicleRecord, Refusal>,
