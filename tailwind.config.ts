@@ -6,7 +6,7 @@ const inPixels = (sizes: Record<string, number>): Record<string, string> =>
   Object.fromEntries(Object.entries(sizes).map(([name, size]) => [name, `${size}px`]));
 
 export default {
-  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
+  content: { relative: true, files: ['./{adapters,app,components}/**/*.{ts,tsx}'] },
   darkMode: 'class',
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's types declare no module
   presets: [require('nativewind/preset')],

@@ -56,8 +56,6 @@ export function createRepos({
   async function put({ records, unreadable }: Contents, record: VehicleRecord): Written {
     const { id } = record.vehicle;
     const previous = records.get(id) ?? null;
-    if (record === previous) return accept(record);
-
     const isNew = !previous && !unreadable.has(id);
     if (isNew && records.size + unreadable.size >= MAX_VEHICLES) {
       return refuse({ kind: 'garage-full' });

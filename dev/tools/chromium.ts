@@ -1,0 +1,14 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+
+/** The Chromium that `CHROMIUM_PATH` names, or else the first one on the PATH. */
+export function chromiumOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath)
+    throw new Error('No Chromium found. Put it on the PATH or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
