@@ -90,7 +90,7 @@ export function createActions(services: Services, { onStored, onPermission }: Li
 
     exportReadings: plain(exportReadings),
     pickLog: plain(pickLog),
-    previewImport,
+    previewImport: plain(previewImport),
     importReadings: storing(importReadings),
 
     shareBackup: plain(shareBackup),

@@ -51,6 +51,13 @@ export function pickLog(
 
 /** The next question that a file raises or, when there is none left, what importing it would do. */
 export function previewImport(
+  services: Services,
+  ...file: Parameters<typeof nextImportStep>
+): Promise<ReturnType<typeof nextImportStep> | Outcome<never, FileFailed>> {
+  return attempt(services, 'file-failed', async () => nextImportStep(...file));
+}
+
+function nextImportStep(
   record: VehicleRecord,
   file: IncomingFile,
   choices: ImportChoices,

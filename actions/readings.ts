@@ -7,7 +7,8 @@ import type { Services } from '@/services';
 
 import { attempt, type Attempted } from './attempt';
 
-export type ReadingRefusal = TimelineRefusal | { kind: 'implausible-jump'; jump: Jump };
+export type ReadingRefusal =
+  { kind: 'timeline'; conflict: TimelineRefusal } | { kind: 'implausible-jump'; jump: Jump };
 
 export interface ReadingRequest {
   vehicleId: string;
@@ -36,8 +37,10 @@ export function saveReading(
       };
 
       const placed = placeReading(record, reading, localDay(now));
+      if (!placed.ok) return refuse({ kind: 'timeline', conflict: placed.refusal });
+
       const onlyTheNoteChanged = before && comparePoints(before, reading) === 0;
-      if (!placed.ok || jumpConfirmed || onlyTheNoteChanged) return placed;
+      if (jumpConfirmed || onlyTheNoteChanged) return placed;
 
       const others = record.readings.filter((each) => each !== before);
       const jump = findJump(reading, others, record.lease);

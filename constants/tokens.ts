@@ -34,6 +34,8 @@ export const widths = {
   small: 360,
   /** From this the Garage is a split view. */
   tablet: 768,
+  /** From this there is room for two columns beside the list. */
+  wide: 1060,
   list: 350,
   form: 560,
   page: 1120,
@@ -41,4 +43,5 @@ export const widths = {
 
 export const GUTTER = 20;
 
-export const MOTION_MS = 260;
+/** A spring comes to rest in one and a half times its `duration`: 300 ms. */
+export const SPRING = { duration: 200, dampingRatio: 0.8 } as const;

@@ -25,11 +25,13 @@ export interface ChartSeries {
   to: Day;
   /** The odometer that the lease expects on `from` and on `to`, and the one at its cap. */
   expected: { from: number; to: number; cap: number } | null;
+  /** Null where there is no choice of range: without a lease, or near its end. */
+  range: ChartRange | null;
   /** How many readings lie outside the contract, and so are not drawn. */
   undrawn: number;
 }
 
-export function bestChartRange({ startDate, endDate }: Lease, today: Day): ChartRange {
+function bestChartRange({ startDate, endDate }: Lease, today: Day): ChartRange {
   const isYoung = daysBetween(startDate, today) < YOUNG_CONTRACT * daysBetween(startDate, endDate);
   return isYoung ? 'so far' : 'whole contract';
 }
@@ -38,7 +40,7 @@ export function bestChartRange({ startDate, endDate }: Lease, today: Day): Chart
 export function chartSeries(
   { lease, readings }: VehicleRecord,
   today: Day,
-  range?: ChartRange,
+  chosenRange?: ChartRange,
 ): ChartSeries | null {
   const first = readings[0];
   if (!first || readings.length < 2) return null;
@@ -49,12 +51,13 @@ export function chartSeries(
 
   if (!lease || inContract.length === 0) {
     const points = readings.map((reading) => toChartPoint(reading, null, false));
-    return { points, from: first.date, to: now, expected: null, undrawn: 0 };
+    return { points, from: first.date, to: now, expected: null, range: null, undrawn: 0 };
   }
 
   const paceAt = paceOf(lease);
   const { startDate, startOdometer, cap } = lease;
-  const to = endOfRange(lease, now, range ?? bestChartRange(lease, today));
+  const range = chosenRange ?? bestChartRange(lease, today);
+  const to = endOfRange(lease, now, range);
   return {
     points: [leaseStartPoint(lease), ...inContract].map((point, index) =>
       toChartPoint(point, paceAt(point.odometer, point.date), index === 0),
@@ -66,6 +69,7 @@ export function chartSeries(
       to: paceAt(startOdometer, to).expected,
       cap: startOdometer + cap,
     },
+    range: endOfRange(lease, now, 'so far') < lease.endDate ? range : null,
     undrawn: readings.length - inContract.length,
   };
 }

@@ -18,6 +18,7 @@ export interface Pace {
 export interface LeaseFigures extends Pace {
   /** Negative past the cap. */
   remaining: number;
+  daysLeft: number;
   timeShare: number;
   capShare: number;
   monthlyActual: number;
@@ -41,6 +42,10 @@ export function chargeFor({ excessPrice, tolerance }: Pricing, excess: number): 
   // The price as a whole number, so that half a cent always rounds up.
   const scale = 10 ** PRICE_DECIMALS;
   return Math.round((billed * Math.round(excessPrice * scale)) / (scale / 100)) / 100;
+}
+
+export function monthlyTarget({ cap, startDate, endDate }: Lease): number {
+  return (cap / daysBetween(startDate, endDate)) * DAYS_PER_MONTH;
 }
 
 /** The pace of a lease as a function of an odometer value and a day. */
@@ -75,10 +80,11 @@ export function leaseFigures(lease: Lease, odometer: number, day: Day): LeaseFig
   return {
     ...pace,
     remaining: cap - used,
+    daysLeft: totalDays - elapsedDays,
     timeShare: elapsedDays / totalDays,
     capShare: used / cap,
     monthlyActual: (used / drivenDays) * DAYS_PER_MONTH,
-    monthlyTarget: (cap / totalDays) * DAYS_PER_MONTH,
+    monthlyTarget: monthlyTarget(lease),
     overMonthlyTarget: used * totalDays > cap * drivenDays,
     projectedDistance,
     projectedExcess: projectedDistance - cap,

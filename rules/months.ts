@@ -1,5 +1,5 @@
 import { addMonths, type Day, daysBetween, firstOfMonth } from './calendar';
-import type { Point } from './records';
+import type { Lease, Point } from './records';
 
 export interface MonthDistance {
   /** The month's first day. */
@@ -37,6 +37,10 @@ export function distancePerMonth(readings: readonly Point[]): MonthDistance[] {
     months.push({ month, distance: last.odometer - opening, partial: true });
   }
   return months;
+}
+
+export function isLeaseMonth(month: Day, { startDate, endDate }: Lease): boolean {
+  return month >= firstOfMonth(startDate) && month < endDate;
 }
 
 /** Rounded, so that the months add up to the distance driven. */

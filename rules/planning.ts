@@ -36,7 +36,7 @@ export interface TripCheck {
 
 /** Null while there is nothing to plan from, or no time left to plan for. */
 export function planAhead({ lease, state, verdict }: LeaseStanding): Plan | null {
-  if (!verdict || state === 'ended' || verdict.elapsedDays === verdict.totalDays) return null;
+  if (!verdict || state === 'ended' || verdict.daysLeft === 0) return null;
   return { lease, verdict, budget: budgetFrom(verdict), recovery: recoveryFrom(lease, verdict) };
 }
 
@@ -48,9 +48,8 @@ export function checkTrip({ lease, verdict }: Plan, trip: number): TripCheck {
   return { excess, charge, addedCharge };
 }
 
-function budgetFrom({ remaining, totalDays, elapsedDays }: Verdict): Budget {
+function budgetFrom({ remaining, daysLeft: days }: Verdict): Budget {
   const distance = Math.max(0, remaining);
-  const days = totalDays - elapsedDays;
   // A period longer than the time left gets no more than the distance left.
   const share = (period: number): number => Math.floor((distance * Math.min(period, days)) / days);
   return { distance, days, perDay: share(1), perWeek: share(7), perMonth: share(DAYS_PER_MONTH) };

@@ -11,6 +11,10 @@ export function currentOdometer({ readings, lease }: VehicleRecord): number | nu
   return readings.at(-1)?.odometer ?? lease?.startOdometer ?? null;
 }
 
+export function distanceLogged({ readings }: VehicleRecord): number {
+  return (readings.at(-1)?.odometer ?? 0) - (readings[0]?.odometer ?? 0);
+}
+
 /** From the first reading to the last. It needs two different dates. */
 export function monthlyAverage({ readings }: VehicleRecord): number | null {
   const daily = dailyAverage(readings);

@@ -14,11 +14,6 @@ export function formatDayNear(day: Day, near: Day): string {
   return yearOf(day) === yearOf(near) ? format(localTime(day), 'd MMM') : formatDay(day);
 }
 
-/** Jan */
-export function formatMonthName(day: Day): string {
-  return format(localTime(day), 'MMM');
-}
-
 /** Jan 2026 */
 export function formatMonth(day: Day): string {
   return format(localTime(day), 'MMM yyyy');
