@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Circle, Svg } from 'react-native-svg';
+
+import { colors } from '@/constants/tokens';
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
+import { useWording, type Wording } from '@/hooks/useWording';
+import type { ChartPoint, ChartSeries } from '@/rules/chart';
+import type { Unit } from '@/rules/records';
+import { formatDay } from '@/utils/dates';
+
+import { markOf, paceMark } from '../lease/marks';
+import type { ChipProps } from '../ui/Chip';
+import { Axes } from './Axes';
+import { Legend } from './Legend';
+import { Lines } from './Lines';
+import { layOut, nearestPoint } from './plot';
+
+const LEASE_KEYS: ChipProps[] = [
+  { tone: 'neutral', icon: 'ellipsis-horizontal', label: 'Expected' },
+  markOf(false, 'pace'),
+  markOf(true, 'pace'),
+];
+
+interface OdometerChartProps {
+  series: ChartSeries;
+  unit: Unit;
+  height: number;
+  selected: ChartPoint;
+  onSelect: (index: number) => void;
+}
+
+function summarise({ points }: ChartSeries, unit: Unit, words: Wording): string {
+  const [from, to] = [points[0], points.at(-1)].map(
+    (point) => point && `${words.distance(point.odometer, unit)} on ${formatDay(point.date)}`,
+  );
+  const pace = points.at(-1)?.pace;
+  return `Odometer chart, from ${from} to ${to}.${pace ? ` ${paceMark(pace).label} at the last reading.` : ''}`;
+}
+
+export function OdometerChart({
+  series,
+  unit,
+  height,
+  selected,
+  onSelect,
+}: OdometerChartProps): ReactNode {
+  const words = useWording();
+  const [width, onLayout] = useMeasuredWidth();
+  const plot = width > 0 ? layOut(series, width, height, words) : null;
+  const { expected } = series;
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(12)
+    .onEnd((spot) => plot && onSelect(nearestPoint(plot, series.points, spot)));
+
+  return (
+    <>
+      <GestureDetector gesture={tap} touchAction="pan-y">
+        <View
+          accessible
+          role="img"
+          aria-label={summarise(series, unit, words)}
+          collapsable={false}
+          onLayout={onLayout}
+          style={{ height }}
+        >
+          {plot && (
+            <Svg width={width} height={height}>
+              <Axes plot={plot} />
+              <Lines plot={plot} series={series} />
+              <Circle
+                cx={plot.x(selected.day)}
+                cy={plot.y(selected.odometer)}
+                r={9}
+                fill="none"
+                stroke={colors.ink}
+                strokeWidth={2}
+              />
+            </Svg>
+          )}
+        </View>
+      </GestureDetector>
+      {expected && (
+        <Legend
+          keys={[
+            ...LEASE_KEYS,
+            {
+              tone: 'accent',
+              icon: 'remove',
+              label: `Cap at ${words.distance(expected.cap, unit)}`,
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

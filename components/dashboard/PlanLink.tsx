@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { useWording } from '@/hooks/useWording';
+import type { Plan } from '@/rules/planning';
+import type { Unit } from '@/rules/records';
+
+import { IconDisc } from '../ui/IconDisc';
+import { RowButton } from '../ui/RowButton';
+
+interface PlanLinkProps {
+  plan: Plan;
+  unit: Unit;
+  onPress: () => void;
+}
+
+export function PlanLink({ plan: { budget }, unit, onPress }: PlanLinkProps): ReactNode {
+  const words = useWording();
+  return (
+    <RowButton
+      leading={<IconDisc icon="navigate" size={44} />}
+      title={
+        budget.distance > 0
+          ? `You can drive ${words.distance(budget.perWeek, unit)} a week`
+          : 'Your allowance is used up'
+      }
+      detail="Plan your budget, check a trip"
+      onPress={onPress}
+    />
+  );
+}

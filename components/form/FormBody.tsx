@@ -1,0 +1,61 @@
+import { type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER } from '@/constants/tokens';
+
+import { Footer } from '../page/Footer';
+import { Reveal } from './reveal';
+
+/** Between the caret and the keyboard: the footer, and a message of a few lines. */
+const ROOM_UNDER_CARET = 190;
+
+interface FormBodyProps {
+  /** Stays above the keyboard. */
+  footer?: ReactNode;
+  /** As wide as a page, rather than as a form. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+export function FormBody({ footer, wide = false, children }: FormBodyProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+
+  function reveal(field: View): void {
+    if (!content.current) return;
+    field.measureLayout(content.current, (_, top) =>
+      scroller.current?.scrollTo({ y: Math.max(0, top - GUTTER), animated: false }),
+    );
+  }
+
+  return (
+    <Reveal value={reveal}>
+      <KeyboardAwareScrollView
+        ref={scroller}
+        bottomOffset={ROOM_UNDER_CARET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER }}
+      >
+        <View
+          ref={content}
+          collapsable={false}
+          className={`w-full gap-4 self-center ${wide ? 'max-w-page' : 'max-w-form'}`}
+        >
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <Footer>{footer}</Footer>
+        </KeyboardStickyView>
+      )}
+    </Reveal>
+  );
+}
