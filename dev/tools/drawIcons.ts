@@ -21,6 +21,7 @@ const ICONS = [
   { path: 'assets/adaptive-icon-monochrome.png', size: 1024, share: 0.5, palette: WHITE },
   { path: 'assets/notification-icon.png', size: 96, share: 0.96, palette: WHITE },
   { path: 'assets/splash.png', size: 1024, share: 1, palette: COLOUR },
+  { path: 'dev/public/favicon.png', size: 64, share: 0.8, palette: COLOUR, ground: GROUND },
 ];
 
 /** A dial whose needle stops short of the end. What is left of the arc is the leeway. */
