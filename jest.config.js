@@ -10,6 +10,7 @@ const TRANSFORMED = [
   '@gorhom',
   'd3-',
   'internmap',
+  'country-to-currency',
 ];
 
 const shared = {
@@ -39,7 +40,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'logic',
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
       transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
       setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
       testMatch: ['<rootDir>/test/{rules,utils,transfer,actions}/**/*.test.ts'],

@@ -5,6 +5,7 @@ import { widths } from '@/constants/tokens';
 interface Layout {
   width: number;
   height: number;
+  fontScale: number;
   isSmall: boolean;
   isTablet: boolean;
   isWide: boolean;
@@ -12,10 +13,11 @@ interface Layout {
 
 /** From the live window, so it follows rotation and split screen. */
 export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return {
     width,
     height,
+    fontScale,
     isSmall: width < widths.small,
     isTablet: width >= widths.tablet,
     isWide: width >= widths.wide,

@@ -20,8 +20,9 @@ const RANGES = [
   { value: 'whole contract', label: 'Whole contract' },
 ] as const;
 
-const SHARE_OF_HEIGHT = 0.42;
-const LEAST_HEIGHT = 220;
+/** Leaves room on the first screenful for the picked point. */
+const chartHeight = (windowHeight: number): number =>
+  Math.min(Math.max(220, windowHeight * 0.44), 480);
 
 function Chart({ record, navigation, route }: VehicleScreenProps<'Chart'>): ReactNode {
   const { height, isWide } = useLayout();
@@ -44,11 +45,7 @@ function Chart({ record, navigation, route }: VehicleScreenProps<'Chart'>): Reac
                   onChange={setRange}
                 />
               )}
-              <ChartCard
-                series={series}
-                unit={record.vehicle.unit}
-                height={Math.max(LEAST_HEIGHT, height * SHARE_OF_HEIGHT)}
-              />
+              <ChartCard series={series} unit={record.vehicle.unit} height={chartHeight(height)} />
             </View>
             <View className={isWide ? 'w-list' : ''}>
               <MonthBars record={record} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChartCard } from '@/components/chart/ChartCard';
+import { MonthBars } from '@/components/chart/MonthBars';
 import { DrivingStats } from '@/components/dashboard/DrivingStats';
 import { LeaseStats } from '@/components/dashboard/LeaseStats';
 import { OdometerCard } from '@/components/dashboard/OdometerCard';
@@ -109,7 +110,7 @@ export function Dashboard({ record }: { record: VehicleRecord }): ReactNode {
           }
         />
         {series && <ChartCard series={series} unit={unit} height={CHART_HEIGHT} />}
-        {standing && <Disclaimer />}
+        {standing ? <Disclaimer /> : <MonthBars record={record} />}
       </Body>
       <Footer>
         {archived ? (

@@ -43,8 +43,8 @@ function History({ record, navigation, route }: VehicleScreenProps<'History'>): 
             onDelete={deleteReading}
           />
           <Footer>
-            <View className="flex-row gap-3">
-              <View className="flex-1">
+            <View className="flex-row flex-wrap gap-2">
+              <View className="grow">
                 <Button
                   variant="secondary"
                   label="Import"
@@ -52,7 +52,7 @@ function History({ record, navigation, route }: VehicleScreenProps<'History'>): 
                   onPress={openImport}
                 />
               </View>
-              <View className="flex-1">
+              <View className="grow">
                 <Button
                   variant="secondary"
                   label="Export"

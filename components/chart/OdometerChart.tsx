@@ -17,6 +17,8 @@ import { Legend } from './Legend';
 import { Lines } from './Lines';
 import { layOut, nearestPoint } from './plot';
 
+const MAX_ZOOM = 1.3;
+
 const LEASE_KEYS: ChipProps[] = [
   { tone: 'neutral', icon: 'ellipsis-horizontal', label: 'Expected' },
   markOf(false, 'pace'),
@@ -48,13 +50,18 @@ export function OdometerChart({
 }: OdometerChartProps): ReactNode {
   const words = useWording();
   const [width, onLayout] = useMeasuredWidth();
-  const plot = width > 0 ? layOut(series, width, height, words) : null;
+  // SVG text ignores the system's font scale, so the whole drawing is laid out small and enlarged.
+  const zoom = Math.min(useLayout().fontScale, MAX_ZOOM);
+  const plot = width > 0 ? layOut(series, width / zoom, height / zoom, words) : null;
   const { expected } = series;
 
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(12)
-    .onEnd((spot) => plot && onSelect(nearestPoint(plot, series.points, spot)));
+    .onEnd(
+      ({ x, y }) =>
+        plot && onSelect(nearestPoint(plot, series.points, { x: x / zoom, y: y / zoom })),
+    );
 
   return (
     <>
@@ -68,7 +75,7 @@ export function OdometerChart({
           style={{ height }}
         >
           {plot && (
-            <Svg width={width} height={height}>
+            <Svg width={width} height={height} viewBox={`0 0 ${width / zoom} ${height / zoom}`}>
               <Axes plot={plot} />
               <Lines plot={plot} series={series} />
               <Circle

@@ -45,7 +45,7 @@ export function layOut(series: ChartSeries, width: number, height: number, forma
   const bottom = height - MARGIN.bottom;
   const y = scaleLinear([lowest, highest], [bottom, MARGIN.top]).nice(5);
   const odometers = y.ticks(5).filter(Number.isInteger);
-  const inThousands = odometers.every((value) => value % 1000 === 0);
+  const inThousands = odometers.every((value) => value % 1000 === 0 && value < 1_000_000);
   const yTicks = odometers.map((value) => ({
     at: y(value),
     label: inThousands && value > 0 ? `${format.number(value / 1000)}k` : format.number(value),

@@ -50,7 +50,7 @@ export function ColourHelp({
     },
     {
       title: 'Pace: your monthly average',
-      rule: 'Green at or under the monthly target. Red above it.',
+      rule: 'Green up to the monthly target, red above it.',
       ...judged(
         current.overMonthlyTarget,
         `${words.distance(current.monthlyActual, unit)} a month, against a target of ${words.distance(current.monthlyTarget, unit)}`,

@@ -17,6 +17,7 @@ import { Rule } from '../ui/Rule';
 import { Spread } from '../ui/Spread';
 import { Text } from '../ui/Text';
 import { INKS } from '../ui/tones';
+import { VehiclePhoto } from '../vehicle/VehiclePhoto';
 
 interface OdometerCardProps {
   record: VehicleRecord;
@@ -40,7 +41,10 @@ export function OdometerCard({ record, standing }: OdometerCardProps): ReactNode
           </Text>
           {chip && <Chip {...chip} />}
         </Spread>
-        <Distance hero value={currentOdometer(record)} unit={record.vehicle.unit} />
+        <Spread>
+          <Distance hero value={currentOdometer(record)} unit={record.vehicle.unit} />
+          {record.vehicle.photoFile && <VehiclePhoto vehicle={record.vehicle} size={48} />}
+        </Spread>
         <View className="flex-row items-center gap-1.5">
           <Icon name="time-outline" size={16} color="muted" />
           <Text color="muted" className="flex-1">

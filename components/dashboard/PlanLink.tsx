@@ -13,8 +13,9 @@ interface PlanLinkProps {
   onPress: () => void;
 }
 
-export function PlanLink({ plan: { budget }, unit, onPress }: PlanLinkProps): ReactNode {
+export function PlanLink({ plan: { budget, verdict }, unit, onPress }: PlanLinkProps): ReactNode {
   const words = useWording();
+  const { date } = verdict.reading;
   return (
     <RowButton
       leading={<IconDisc icon="navigate" size={44} />}
@@ -23,7 +24,7 @@ export function PlanLink({ plan: { budget }, unit, onPress }: PlanLinkProps): Re
           ? `You can drive ${words.distance(budget.perWeek, unit)} a week`
           : 'Your allowance is used up'
       }
-      detail="Plan your budget, check a trip"
+      detail={`${date < words.today ? `Counted from ${words.day(date)}. ` : ''}Plan your budget, check a trip`}
       onPress={onPress}
     />
   );

@@ -15,6 +15,8 @@ import { Reveal } from './reveal';
 /** Between the caret and the keyboard: the footer, and a message of a few lines. */
 const ROOM_UNDER_CARET = 190;
 
+const ROOM_ABOVE_FIELD = 12;
+
 interface FormBodyProps {
   /** Stays above the keyboard. */
   footer?: ReactNode;
@@ -31,7 +33,7 @@ export function FormBody({ footer, wide = false, children }: FormBodyProps): Rea
   function reveal(field: View): void {
     if (!content.current) return;
     field.measureLayout(content.current, (_, top) =>
-      scroller.current?.scrollTo({ y: Math.max(0, top - GUTTER), animated: false }),
+      scroller.current?.scrollTo({ y: Math.max(0, top - ROOM_ABOVE_FIELD), animated: false }),
     );
   }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { useStanding } from '@/hooks/useStanding';
 import { useWording } from '@/hooks/useWording';
 import type { VehicleRecord } from '@/rules/records';
@@ -32,6 +33,7 @@ export function VehicleCard({
   onAddReading,
 }: VehicleCardProps): ReactNode {
   const words = useWording();
+  const { isSmall } = useLayout();
   const { vehicle } = record;
   const name = vehicleName(vehicle);
 
@@ -47,15 +49,15 @@ export function VehicleCard({
       className={`overflow-hidden rounded-hero border bg-card ${selected ? 'border-accent' : 'border-line'}`}
     >
       <View className="absolute -right-12 -top-14 size-40 rounded-full bg-accent/5" />
-      <View className="h-1 bg-accent" />
+      <View className="absolute -inset-x-px -top-px h-20 rounded-hero border-t-4 border-accent" />
       <Pressable
         role="button"
         aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => onOpen(vehicle.id)}
-        className="gap-3 p-4 active:opacity-70"
+        className="gap-3 p-4 pt-5 active:opacity-70"
       >
         <View className="flex-row items-center gap-3">
-          <VehiclePhoto vehicle={vehicle} size={64} />
+          <VehiclePhoto vehicle={vehicle} size={isSmall ? 48 : 64} />
           <View className="flex-1 gap-1">
             <Text variant="heading" numberOfLines={2}>
               {name}
@@ -83,9 +85,17 @@ export function VehicleCard({
 
       <View className="mx-3 mb-3 rounded-card bg-well py-2 pl-4 pr-2">
         <Spread>
-          <Labelled label="Odometer">
-            <Distance value={currentOdometer(record)} unit={vehicle.unit} />
-          </Labelled>
+          {/* Part of the card for a thumb, but no second button for a screen reader. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onOpen(vehicle.id)}
+            className="max-w-full grow"
+          >
+            <Labelled label="Odometer">
+              <Distance value={currentOdometer(record)} unit={vehicle.unit} />
+            </Labelled>
+          </Pressable>
           <Pressable
             role="button"
             aria-label={`Add reading for ${name}`}

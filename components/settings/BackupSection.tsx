@@ -17,7 +17,7 @@ export function BackupSection({ onRestore }: { onRestore: () => void }): ReactNo
     <Section title="Backup">
       <Card>
         <Text color="soft">
-          Your phone’s own backup leaves Leeway out. Keep a backup file somewhere safe: it holds
+          Your device’s own backup leaves Leeway out. Keep a backup file somewhere safe: it holds
           every vehicle, lease, reading and photo.
         </Text>
         {backup.leftOut > 0 && (

@@ -29,11 +29,12 @@ export function Segmented<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={chosen}
+            style={{ minWidth: `${Math.floor(100 / options.length) - 3}%` }}
             onPress={() => {
               haptics.selection();
               onChange(option.value);
             }}
-            className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-control border px-2 active:opacity-70 ${chosen ? 'border-accent bg-accent-wash' : 'border-line bg-card'}`}
+            className={`min-h-12 max-w-full grow items-center justify-center rounded-control border px-2 active:opacity-70 ${chosen ? 'border-accent bg-accent-wash' : 'border-line bg-card'}`}
           >
             <Text variant="smallStrong" color={chosen ? 'accent' : 'soft'}>
               {option.label}

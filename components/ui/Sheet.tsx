@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,10 +28,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   return (
     <Overlay label={title} onDismiss={onClose}>
       <GestureHandlerRootView>
-        <View
-          className="flex-1 bg-scrim/80"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={slideAway}
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={slideAway}
+          className="flex-1 bg-scrim/80 outline-none"
         />
         {/* By default the sheet, its handle and its background each read as one slider. */}
         <BottomSheet

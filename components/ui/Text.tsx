@@ -32,9 +32,17 @@ const COLORS = {
 export type TextColor = keyof typeof COLORS;
 type Variant = keyof typeof VARIANTS;
 
-/** Type that is already huge grows less with the system's font scale, as on both platforms. */
+/** Type that is already large grows less with the system's font scale, as on both platforms. */
 export const HUGE_TEXT_MAX_SCALE = 1.2;
-const HUGE: Variant[] = ['hero', 'heroSmall', 'heroUnit', 'title'];
+const MAX_SCALES: Partial<Record<Variant, number>> = {
+  hero: HUGE_TEXT_MAX_SCALE,
+  heroSmall: HUGE_TEXT_MAX_SCALE,
+  heroUnit: HUGE_TEXT_MAX_SCALE,
+  title: HUGE_TEXT_MAX_SCALE,
+  heading: 1.6,
+  figure: 1.6,
+  unit: 1.6,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: Variant;
@@ -49,7 +57,7 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={HUGE.includes(variant) ? HUGE_TEXT_MAX_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       className={`${VARIANTS[variant]} ${COLORS[color]} ${className}`}
       {...props}
     />

@@ -12,7 +12,9 @@ interface TwoLinesProps {
 export function TwoLines({ title, detail }: TwoLinesProps): ReactNode {
   return (
     <View className="flex-1">
-      <Text variant="strong">{title}</Text>
+      <Text variant="strong" numberOfLines={4}>
+        {title}
+      </Text>
       <Text variant="small" color="muted">
         {detail}
       </Text>

@@ -31,7 +31,7 @@ const { values: options } = parseArgs({
   },
 });
 
-/** The browser build has no font scale. Huge type grows less, as `Text` has it on a phone. */
+/** The browser build has no font scale. Large type grows less, as `Text` has it on a phone. */
 function scaleText(page: Page, scale: number): Promise<void> {
   return page.evaluate((factor) => {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir], [dir] span, input, textarea')]
@@ -41,11 +41,11 @@ function scaleText(page: Page, scale: number): Promise<void> {
         element,
         size: parseFloat(style.fontSize),
         leading: parseFloat(style.lineHeight),
-        isHuge: parseFloat(getComputedStyle(element.closest('[dir]') ?? element).fontSize) >= 30,
+        lineSize: parseFloat(getComputedStyle(element.closest('[dir]') ?? element).fontSize),
       }));
 
-    for (const { element, size, leading, isHuge } of texts) {
-      const times = isHuge ? Math.min(factor, 1.2) : factor;
+    for (const { element, size, leading, lineSize } of texts) {
+      const times = Math.min(factor, lineSize >= 30 ? 1.2 : lineSize >= 20 ? 1.6 : factor);
       element.style.fontSize = `${size * times}px`;
       if (leading) element.style.lineHeight = `${leading * times}px`;
     }
@@ -77,7 +77,7 @@ async function shoot(
       ),
     );
     await page.setViewportSize({ width, height: height + Math.min(hidden, 1400) });
-    await page.waitForTimeout(300);
+    await page.waitForTimeout(600);
   }
   const folder = options.readme ? 'docs/screenshots' : options.out;
   await page.screenshot({ path: `${folder}/${name}-${width}.png` });
