@@ -1,3 +1,4 @@
+import type * as NativeFs from '@dr.pogodin/react-native-fs';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
@@ -19,7 +20,8 @@ async function newFile(): Promise<File> {
   folder().create({ idempotent: true });
   if (Platform.OS === 'ios') {
     // Linked on iOS alone, for what expo-file-system cannot do: keep a folder out of iCloud.
-    const { mkdir } = await import('@dr.pogodin/react-native-fs');
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws on import unless linked
+    const { mkdir }: typeof NativeFs = require('@dr.pogodin/react-native-fs');
     await mkdir(decodeURI(folder().uri), { NSURLIsExcludedFromBackupKey: true });
   }
   return new File(folder(), `${randomUUID()}.jpg`);

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, Svg } from 'react-native-svg';
 
 import { colors } from '@/constants/tokens';
+import { useLayout } from '@/hooks/useLayout';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { useWording, type Wording } from '@/hooks/useWording';
 import type { ChartPoint, ChartSeries } from '@/rules/chart';

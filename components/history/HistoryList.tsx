@@ -12,26 +12,33 @@ import { SwipeableReading } from './SwipeableReading';
 
 const ROWS_ON_A_TALL_SCREEN = 16;
 
+/** The row at the top of the screen, and how far it is scrolled out. */
+interface Place {
+  index: number;
+  viewOffset: number;
+}
+
 interface HistoryListProps extends Pick<ReadingCardProps, 'unit' | 'onEdit' | 'onDelete'> {
   readings: Reading[];
 }
 
+/**
+ * A FlashList under another screen can measure its rows as 0 high, and then mounts them all. So it
+ * exists only while focused, and a still of the rows in view holds its place until it is back there.
+ */
 export function HistoryList({ readings, ...card }: HistoryListProps): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const list = useRef<FlashListRef<Reading>>(null);
-  /** The top row when the screen was last covered, and how far it was scrolled out. */
-  const [top, setTop] = useState({ index: 0, hidden: 0 });
-  const liveTop = useRef(top);
-  useEffect(() => navigation.addListener('blur', () => setTop(liveTop.current)), [navigation]);
+  const place = useRef<Place>({ index: 0, viewOffset: 0 });
+  const [still, setStill] = useState<Place | null>(null);
+  useEffect(() => navigation.addListener('blur', () => setStill(place.current)), [navigation]);
 
   const rows = [...readings].reverse();
-  const topIndex = Math.min(top.index, rows.length - 1);
 
-  function renderRow(reading: Reading, index: number): ReactElement {
+  function renderRow(reading: Reading, index: number, Row: typeof ReadingCard): ReactElement {
     const newer = rows[index - 1];
     const year = yearOf(reading.date);
-    const Row = isFocused ? SwipeableReading : ReadingCard;
     return (
       <View className="px-5">
         <View className="w-full max-w-form gap-3 self-center pb-2">
@@ -42,42 +49,42 @@ export function HistoryList({ readings, ...card }: HistoryListProps): ReactNode 
     );
   }
 
-  function trackTop(): void {
+  function trackPlace(): void {
     if (!list.current) return;
     const index = Math.max(0, list.current.getFirstVisibleIndex());
     const rowTop = list.current.getLayout(index)?.y ?? 0;
-    liveTop.current = {
-      index,
-      hidden: Math.max(0, list.current.getAbsoluteLastScrollOffset() - rowTop),
-    };
+    place.current = { index, viewOffset: list.current.getAbsoluteLastScrollOffset() - rowTop };
   }
 
-  // A covered FlashList can measure its rows as 0 high, and then mounts them all. Until it is
-  // back, plain copies of the rows in view stand in its place, for the transitions to show.
-  if (!isFocused) {
-    return (
-      <View className="flex-1 overflow-hidden">
-        <View style={{ marginTop: -top.hidden }}>
-          {rows.slice(topIndex, topIndex + ROWS_ON_A_TALL_SCREEN).map((reading, offset) => (
-            <View key={reading.id}>{renderRow(reading, topIndex + offset)}</View>
-          ))}
-        </View>
-      </View>
-    );
+  async function returnToPlace(): Promise<void> {
+    if (still && still.index + still.viewOffset > 0) await list.current?.scrollToIndex(still);
+    setStill(null);
   }
 
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => renderRow(item, index)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onScroll={trackTop}
-      initialScrollIndex={topIndex}
-      onLoad={() =>
-        top.hidden > 0 && list.current?.scrollToIndex({ index: topIndex, viewOffset: top.hidden })
-      }
-    />
+    <View className="flex-1 overflow-hidden">
+      {isFocused && (
+        <FlashList
+          ref={list}
+          data={rows}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => renderRow(item, index, SwipeableReading)}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onScroll={trackPlace}
+          onLoad={returnToPlace}
+        />
+      )}
+      {still && (
+        <View
+          aria-hidden
+          className="absolute inset-0 bg-canvas"
+          style={{ marginTop: -still.viewOffset }}
+        >
+          {rows.slice(still.index, still.index + ROWS_ON_A_TALL_SCREEN).map((reading, offset) => (
+            <View key={reading.id}>{renderRow(reading, still.index + offset, ReadingCard)}</View>
+          ))}
+        </View>
+      )}
+    </View>
   );
 }

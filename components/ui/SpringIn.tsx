@@ -1,6 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 
 import { SPRING } from '@/constants/tokens';
 
@@ -11,9 +16,8 @@ interface SpringInProps {
   children: ReactNode;
 }
 
-/** Reanimated skips the spring when the system asks for reduced motion. */
 export function SpringIn({ from, style, children }: SpringInProps): ReactNode {
-  const offset = useSharedValue(from);
+  const offset = useSharedValue(useReducedMotion() ? 0 : from);
   useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
   const motion = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 

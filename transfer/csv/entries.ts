@@ -22,12 +22,10 @@ export interface Entry {
 
 export function readEntries(table: Table, columns: Columns): Entry[] {
   const { title, header, rows } = table;
-  const odometers = valuesIn(table, columns.odometer);
-  const decimalMark = decimalMarkOf(odometers);
+  const decimalMark = decimalMarkOf(valuesIn(table, columns.odometer));
   const zeroMeansNone = [title, ...header].some(isAboutCosts);
-  // Some sheets give the unit in a row of its own, under the header.
-  const unitClues = [header[columns.odometer], odometers[0], header.find(isTripDistance)];
-  const tableUnit = unitClues.map((clue) => unitNamedIn(clue ?? '')).find(Boolean) ?? null;
+  const tableUnit =
+    unitNamedIn(header[columns.odometer] ?? '') ?? unitNamedIn(header.find(isTripDistance) ?? '');
 
   /** More cells than headers: a separator inside one of them was not quoted. */
   const overflows = ({ cells }: Row): boolean =>

@@ -1,7 +1,7 @@
 import { readDateCell } from './dateCell';
 import { readOdometerCell } from './odometerCell';
 import type { Row } from './rows';
-import { DATE_NAMES, ODOMETER_NAMES } from './vocabulary';
+import { DATE_NAMES, isUnit, ODOMETER_NAMES } from './vocabulary';
 
 export interface Table {
   title: string;
@@ -26,6 +26,16 @@ export function findTables(rows: readonly Row[]): Table[] {
   for (const row of rows) {
     const filled = row.cells.filter(Boolean);
     const isText = !filled.some(isValue);
+    if (
+      isText &&
+      !hasValues &&
+      namesBoth(table.header) &&
+      filled.some(isUnit) &&
+      !namesBoth(filled)
+    ) {
+      table.header = withUnits(table.header, row);
+      continue;
+    }
     if (isText && filled.length === 1) {
       texts.push(row);
       continue;
@@ -49,6 +59,13 @@ export function findTables(rows: readonly Row[]): Table[] {
     texts = [];
   }
   return tables.filter(({ header, rows }) => header.length + rows.length > 0);
+}
+
+/** Some sheets give the units in a row of their own, under the header. */
+function withUnits(header: readonly string[], units: Row): string[] {
+  return header.map((name, column) =>
+    isUnit(cellAt(units, column)) ? `${name} (${cellAt(units, column)})` : name,
+  );
 }
 
 function namesBoth(cells: readonly string[]): boolean {

@@ -98,6 +98,8 @@ export const UNIT_NAMES: NameTest[] = [
   named('units? unite einheit unidad unita eenheid', 'distance distancia distanza'),
 ];
 
+export const isUnit = named(UNITS);
+
 /** A trip distance is no reading, but its header can tell the file's unit. */
 export const isTripDistance = named(
   UNITS,
