@@ -30,22 +30,26 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.mjs$': 'babel-jest' },
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupPhone.ts'],
   testMatch: ['<rootDir>/test/{screens,adapters}/**/*.test.{ts,tsx}'],
+});
+
+const inNode = (displayName, folders) => ({
+  ...shared,
+  displayName,
+  testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
+  transform: { '\\.[jt]s$': 'babel-jest' },
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  testMatch: folders.map((folder) => `<rootDir>/test/${folder}/*.test.ts`),
 });
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      ...shared,
-      displayName: 'logic',
-      testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
-      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
-      setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-      testMatch: ['<rootDir>/test/{rules,utils,transfer,actions}/**/*.test.ts'],
-    },
+    inNode('logic', ['rules', 'utils', 'transfer', 'actions']),
     phone('ios'),
     phone('android'),
+    inNode('native', ['native']),
   ],
 };
