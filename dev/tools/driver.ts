@@ -1,11 +1,27 @@
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
-export type ChosenFile = Parameters<FileChooser['setFiles']>[0];
+import { vehicleKey } from '@/adapters/storage/keyValueStore';
+import { toDocument } from '@/rules/document';
+import type { VehicleRecord } from '@/rules/records';
+
+type ChosenFile = Parameters<FileChooser['setFiles']>[0];
 type Name = string | RegExp;
 
 /** Works the app as a person with a screen reader would: by roles and names. */
 export class Driver {
   constructor(readonly page: Page) {}
+
+  /** Puts records into the browser's storage, from a page of the same origin that is not the app. */
+  async seed(records: VehicleRecord[]): Promise<void> {
+    const items = records.map(
+      (record) => [vehicleKey(record.vehicle.id), JSON.stringify(toDocument(record))] as const,
+    );
+    await this.page.goto('/favicon.png');
+    await this.page.evaluate(
+      (all) => all.forEach(([key, value]) => localStorage.setItem(key, value)),
+      items,
+    );
+  }
 
   button(name: Name): Locator {
     return this.page.getByRole('button', { name, exact: true });

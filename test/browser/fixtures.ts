@@ -3,7 +3,6 @@ import { test as base, expect } from '@playwright/test';
 import { colors } from '@/constants/tokens';
 import { Driver } from '@/dev/tools/driver';
 import { serve } from '@/dev/tools/serve';
-import { toDocument } from '@/rules/document';
 
 export { expect };
 
@@ -14,14 +13,7 @@ export class App extends Driver {
   /** Opens the app at noon on `today`, with `records` in its store. */
   async open({ today = '2026-01-01', records = [] as any[], address = '/' } = {}) {
     await this.page.clock.setSystemTime(new Date(`${today}T12:00:00`));
-    await this.page.goto('/favicon.png');
-    await this.page.evaluate(
-      (documents) =>
-        documents.forEach((each) =>
-          localStorage.setItem(`vehicle:${each.vehicle.id}`, JSON.stringify(each)),
-        ),
-      records.map(toDocument),
-    );
+    await this.seed(records);
     await this.page.goto(address);
     await this.button('Settings').waitFor();
   }
