@@ -1,4 +1,4 @@
-import { useLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { createContext, type ReactNode } from 'react';
 
 import { createFormat, type Format } from '@/utils/format';
@@ -9,9 +9,9 @@ import { useProvided } from './useProvided';
 const FormatContext = createContext<Format | null>(null);
 
 export function FormatProvider({ children }: { children: ReactNode }): ReactNode {
-  const [device] = useLocales();
-  const locale = useGarage().settings.locale || device.languageTag;
-  return <FormatContext value={createFormat(locale)}>{children}</FormatContext>;
+  const { locale } = useGarage().settings;
+  const format = createFormat(() => locale || getLocales()[0].languageTag);
+  return <FormatContext value={format}>{children}</FormatContext>;
 }
 
 export function useFormat(): Format {

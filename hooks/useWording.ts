@@ -1,7 +1,7 @@
 import { useFormat } from '@/context/FormatContext';
 import { useToday } from '@/context/TodayContext';
-import type { Day } from '@/rules/calendar';
-import { formatDayNear } from '@/utils/dates';
+import { type Day, yearOf } from '@/rules/calendar';
+import { formatDay, formatDayAndMonth } from '@/utils/dates';
 import type { Format } from '@/utils/format';
 
 /** All that a component needs to put figures and dates into words. */
@@ -14,5 +14,9 @@ export interface Wording extends Format {
 export function useWording(): Wording {
   const format = useFormat();
   const today = useToday();
-  return { ...format, today, day: (day) => formatDayNear(day, today) };
+  return {
+    ...format,
+    today,
+    day: (day) => (yearOf(day) === yearOf(today) ? formatDayAndMonth(day) : formatDay(day)),
+  };
 }

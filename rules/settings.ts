@@ -1,30 +1,48 @@
 import * as v from 'valibot';
 
-import { unitSchema } from './records';
+import { type Unit, unitSchema } from './records';
 
 /** The vehicle form as it stood when the camera opened, since Android may end the app behind it. */
-const vehicleDraftSchema = v.object({
-  vehicleId: v.string(),
-  values: v.record(v.string(), v.union([v.string(), v.boolean()])),
-});
+export interface VehicleDraft {
+  vehicleId: string;
+  values: Record<string, string | boolean>;
+}
 
-const settingsSchema = v.object({
-  notificationsAsked: v.fallback(v.boolean(), false),
+export interface Settings {
+  notificationsAsked: boolean;
   /** A language tag for numbers. Empty follows the device. */
-  locale: v.fallback(v.string(), ''),
-  crashReports: v.fallback(v.boolean(), true),
+  locale: string;
+  crashReports: boolean;
   /** The unit that a new vehicle starts with: the one last chosen. */
-  unit: v.fallback(unitSchema, 'km'),
-  vehicleDraft: v.fallback(v.nullable(vehicleDraftSchema), null),
-});
+  unit: Unit;
+  vehicleDraft: VehicleDraft | null;
+}
 
-export type Settings = v.InferOutput<typeof settingsSchema>;
-export type VehicleDraft = v.InferOutput<typeof vehicleDraftSchema>;
+export const DEFAULT_SETTINGS: Settings = {
+  notificationsAsked: false,
+  locale: '',
+  crashReports: true,
+  unit: 'km',
+  vehicleDraft: null,
+};
 
-export const DEFAULT_SETTINGS: Settings = v.getFallbacks(settingsSchema);
-
-/** A setting that is missing or damaged takes its default. */
-export function parseSettings(text: string): Settings {
-  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), settingsSchema), text);
-  return parsed.success ? parsed.output : DEFAULT_SETTINGS;
+/**
+ * A setting that is missing takes its default. If the text cannot be read at all, the user's
+ * choice about crash reports is unknown, so it is taken to be the one that sends nothing.
+ */
+export function parseSettings(text: string | null): Settings {
+  const schema = v.object({
+    notificationsAsked: v.boolean(),
+    locale: v.string(),
+    crashReports: v.boolean(),
+    unit: unitSchema,
+    vehicleDraft: v.nullable(
+      v.object({
+        vehicleId: v.string(),
+        values: v.record(v.string(), v.union([v.string(), v.boolean()])),
+      }),
+    ),
+  });
+  const stored = v.safeParse(v.pipe(v.string(), v.parseJson(), v.partial(schema)), text);
+  return { ...DEFAULT_SETTINGS, ...(stored.success ? stored.output : { crashReports: false }) };
 }

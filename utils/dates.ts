@@ -1,22 +1,23 @@
-import { format } from 'date-fns/format';
+import { type Day, daysBetween, yearOf } from '@/rules/calendar';
 
-import { type Day, daysBetween, localTime, yearOf } from '@/rules/calendar';
+/** The month is always a word, so no date can be read the wrong way round. */
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
-// The month is always a word, so no date can be read the wrong way round.
+const monthOf = (day: Day): string => MONTHS[Number(day.slice(5, 7)) - 1] ?? '';
+
+/** 1 Jan */
+export function formatDayAndMonth(day: Day): string {
+  return `${Number(day.slice(8))} ${monthOf(day)}`;
+}
 
 /** 1 Jan 2026 */
 export function formatDay(day: Day): string {
-  return format(localTime(day), 'd MMM yyyy');
-}
-
-/** 1 Jan, with the year only if it differs from the year of `near`. */
-export function formatDayNear(day: Day, near: Day): string {
-  return yearOf(day) === yearOf(near) ? format(localTime(day), 'd MMM') : formatDay(day);
+  return `${formatDayAndMonth(day)} ${yearOf(day)}`;
 }
 
 /** Jan 2026 */
 export function formatMonth(day: Day): string {
-  return format(localTime(day), 'MMM yyyy');
+  return `${monthOf(day)} ${yearOf(day)}`;
 }
 
 export function formatAge(day: Day, today: Day): string {

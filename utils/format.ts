@@ -18,12 +18,13 @@ export interface Format {
   count(value: number, noun: string): string;
 }
 
-export function createFormat(locale: string): Format {
+/** @param localeOf Asked when the first number is shown, since loading locale data is slow. */
+export function createFormat(localeOf: () => string): Format {
   // A formatter is slow to make on a phone, so each kind is made once.
   const formatters = new Map<string, Intl.NumberFormat>();
   function format(value: number, options: Intl.NumberFormatOptions = {}): string {
     const key = JSON.stringify(options);
-    const formatter = formatters.get(key) ?? new Intl.NumberFormat(locale, options);
+    const formatter = formatters.get(key) ?? new Intl.NumberFormat(localeOf(), options);
     formatters.set(key, formatter);
     // Adding 0 turns negative zero into zero.
     return formatter.format(value + 0);

@@ -49,10 +49,7 @@ export async function loadContents(
   }
 
   async function loadSettings(): Promise<void> {
-    const text = await read(SETTINGS_KEY);
-    // Without the user's choice at hand, assume the one that sends nothing.
-    contents.settings =
-      text === null ? { ...DEFAULT_SETTINGS, crashReports: false } : parseSettings(text);
+    contents.settings = parseSettings(await read(SETTINGS_KEY));
   }
 
   const keys = await store.getAllKeys();

@@ -2,7 +2,7 @@ import { scaleLinear, scaleUtc } from 'd3-scale';
 
 import { type Day, dayNumber, firstOfMonth } from '@/rules/calendar';
 import type { ChartPoint, ChartSeries } from '@/rules/chart';
-import { formatDayNear, formatMonth } from '@/utils/dates';
+import { formatDayAndMonth, formatMonth } from '@/utils/dates';
 import type { Format } from '@/utils/format';
 
 export const LABEL_SIZE = 12;
@@ -58,7 +58,7 @@ export function layOut(series: ChartSeries, width: number, height: number, forma
   const byMonth = days.every((day) => day === firstOfMonth(day));
   const xTicks = days.map((day) => ({
     at: x(dayNumber(day)),
-    label: byMonth ? formatMonth(day) : formatDayNear(day, day),
+    label: byMonth ? formatMonth(day) : formatDayAndMonth(day),
   }));
 
   const capY = expected && y(expected.cap) >= MARGIN.top ? y(expected.cap) : null;

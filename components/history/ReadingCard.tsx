@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 import type { Reading, Unit } from '@/rules/records';
-import { formatDay, formatDayNear } from '@/utils/dates';
+import { formatDay, formatDayAndMonth } from '@/utils/dates';
 
 import { Distance } from '../ui/Distance';
 import { Icon } from '../ui/Icon';
@@ -44,7 +44,7 @@ export function ReadingCard({
         <Spread>
           <View>
             <Distance value={odometer} unit={unit} />
-            <Text color="muted">{formatDayNear(date, date)}</Text>
+            <Text color="muted">{formatDayAndMonth(date)}</Text>
           </View>
           <Text variant="strong" color="soft">
             {delta}

@@ -46,7 +46,7 @@ test.each([
 test.each(['en-US', 'fr-FR', 'de-DE', 'de-CH', 'en-IN', 'ar-EG'])(
   'what %s shows can be typed back',
   (locale) => {
-    const format = createFormat(locale);
+    const format = createFormat(() => locale);
     fc.assert(
       fc.property(fc.nat(2_000_000), (value) => {
         expect(parseWholeNumber(format.number(value))).toBe(value);
@@ -63,14 +63,14 @@ test.each([
   ['fr-FR', '12 345 km', '1 000,00 €'],
   ['de-DE', '12.345 km', '1.000,00 €'],
 ])('%s groups its own way', (locale, ...expected) => {
-  const format = createFormat(locale);
+  const format = createFormat(() => locale);
   const shown = [format.distance(12345, 'km'), format.money(1000, 'EUR')];
   expect(shown.map((text) => text.replace(/\s/g, ' '))).toEqual(expected);
   expect(shown.join('')).not.toContain(' ');
 });
 
 test('nothing reads as minus zero, or as 100% unless it is', () => {
-  const format = createFormat('en-US');
+  const format = createFormat(() => 'en-US');
   expect([format.number(-0.2), format.change(-0.2, 'mi')]).toEqual(['0', '0\u00a0mi']);
   expect([0.999, 1, 1.001].map(format.percent)).toEqual(['99%', '100%', '101%']);
 });
