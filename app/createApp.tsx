@@ -4,7 +4,6 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -29,25 +28,26 @@ export function createApp(services: Services): ComponentType {
 
   return function Leeway(): ReactNode {
     return (
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.canvas }}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar style="light" />
-          <ErrorBoundary
-            onError={(error) => services.crashReporter.record(error, 'render-failed')}
-            fallbackRender={({ resetErrorBoundary }) => (
-              <Recovery title="Something went wrong" onRetry={resetErrorBoundary} />
-            )}
-          >
-            <ServicesProvider services={services}>
-              <KeyboardProvider>
-                <Providers>
-                  <Navigator />
-                </Providers>
-              </KeyboardProvider>
-            </ServicesProvider>
-          </ErrorBoundary>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider
+        initialMetrics={initialWindowMetrics}
+        style={{ backgroundColor: colors.canvas }}
+      >
+        <StatusBar style="light" />
+        <ErrorBoundary
+          onError={(error) => services.crashReporter.record(error, 'render-failed')}
+          fallbackRender={({ resetErrorBoundary }) => (
+            <Recovery title="Something went wrong" onRetry={resetErrorBoundary} />
+          )}
+        >
+          <ServicesProvider services={services}>
+            <KeyboardProvider>
+              <Providers>
+                <Navigator />
+              </Providers>
+            </KeyboardProvider>
+          </ServicesProvider>
+        </ErrorBoundary>
+      </SafeAreaProvider>
     );
   };
 }

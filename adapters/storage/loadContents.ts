@@ -1,10 +1,11 @@
 import { parseDocument } from '@/rules/document';
 import type { VehicleRecord } from '@/rules/records';
-import { DEFAULT_SETTINGS, parseSettings, type Settings } from '@/rules/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/rules/settings';
 import type { CrashReporter } from '@/services/crashReporter';
 import type { UnreadableVehicle } from '@/services/repos';
 
 import { type KeyValueStore, SETTINGS_KEY, VEHICLE_KEY_PREFIX } from './keyValueStore';
+import { parseSettings } from './parseSettings';
 
 export interface Contents {
   records: Map<string, VehicleRecord>;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Circle, Svg } from 'react-native-svg';
 
 import { colors } from '@/constants/tokens';
@@ -66,31 +66,33 @@ export function OdometerChart({
 
   return (
     <>
-      <GestureDetector gesture={tap} touchAction="pan-y">
-        <View
-          accessible
-          role="img"
-          aria-label={summarise(series, unit, words)}
-          collapsable={false}
-          onLayout={onLayout}
-          style={{ height }}
-        >
-          {plot && (
-            <Svg width={width} height={height} viewBox={`0 0 ${width / zoom} ${height / zoom}`}>
-              <Axes plot={plot} />
-              <Lines plot={plot} series={series} />
-              <Circle
-                cx={plot.x(selected.day)}
-                cy={plot.y(selected.odometer)}
-                r={9}
-                fill="none"
-                stroke={colors.ink}
-                strokeWidth={2}
-              />
-            </Svg>
-          )}
-        </View>
-      </GestureDetector>
+      <GestureHandlerRootView style={{ height }}>
+        <GestureDetector gesture={tap} touchAction="pan-y">
+          <View
+            accessible
+            role="img"
+            aria-label={summarise(series, unit, words)}
+            collapsable={false}
+            onLayout={onLayout}
+            style={{ height }}
+          >
+            {plot && (
+              <Svg width={width} height={height} viewBox={`0 0 ${width / zoom} ${height / zoom}`}>
+                <Axes plot={plot} />
+                <Lines plot={plot} series={series} />
+                <Circle
+                  cx={plot.x(selected.day)}
+                  cy={plot.y(selected.odometer)}
+                  r={9}
+                  fill="none"
+                  stroke={colors.ink}
+                  strokeWidth={2}
+                />
+              </Svg>
+            )}
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
       {expected && (
         <Legend
           keys={[

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { yearOf } from '@/rules/calendar';
 import type { Reading } from '@/rules/records';
@@ -62,7 +63,7 @@ export function HistoryList({ readings, ...card }: HistoryListProps): ReactNode 
   }
 
   return (
-    <View className="flex-1 overflow-hidden">
+    <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden' }}>
       {isFocused && (
         <FlashList
           ref={list}
@@ -85,6 +86,6 @@ export function HistoryList({ readings, ...card }: HistoryListProps): ReactNode 
           ))}
         </View>
       )}
-    </View>
+    </GestureHandlerRootView>
   );
 }
