@@ -4,11 +4,7 @@ import { Platform } from 'react-native';
 
 import { DeviceDatePicker } from '@/adapters/DeviceDatePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
+jest.mock('@react-native-community/datetimepicker', () => require('../doubles/dateTimePicker'));
 
 const isIos = Platform.OS === 'ios';
 const [used, unused] = (

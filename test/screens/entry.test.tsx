@@ -10,6 +10,7 @@ import { fill, PHONE, setWindow, tap } from '../support/renderApp';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-notifications', () => require('../doubles/notifications'));
 jest.mock('expo-file-system', () => require('../doubles/fileSystem'));
+jest.mock('@react-native-community/datetimepicker', () => require('../doubles/dateTimePicker'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('../doubles/asyncStorage').asyncStorageDouble(require('react-native').Platform.OS),
 );
