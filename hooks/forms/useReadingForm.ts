@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
@@ -22,6 +21,7 @@ import { type Task, useTask } from '../useTask';
 import { useWording } from '../useWording';
 import { day, distance, field, required, text } from './fields';
 import { useFormExit } from './useFormExit';
+import { validateForm } from './validateForm';
 
 type ReadingValues = Record<keyof ReadingEntry, string>;
 
@@ -41,7 +41,7 @@ interface ReadingFormOptions {
   onDone: () => void;
 }
 
-function readingSchema(format: Format): v.GenericSchema<ReadingValues, ReadingEntry> {
+function createReadingSchema(format: Format): v.GenericSchema<ReadingValues, ReadingEntry> {
   return v.object({
     date: field(day('Choose a date')),
     odometer: field(required('Enter the odometer reading', distance(format))),
@@ -74,8 +74,8 @@ export function useReadingForm(
   const [id] = useState(() => readingId ?? randomUUID());
   const [refused, setRefused] = useState<{ conflict: TimelineRefusal; by: Reading[] } | null>(null);
 
-  const form = useForm({
-    resolver: valibotResolver(readingSchema(words)),
+  const form = useForm<ReadingValues, unknown, ReadingEntry>({
+    resolver: (values) => validateForm(createReadingSchema(words), values),
     defaultValues: {
       odometer: String(original?.odometer ?? ''),
       date: original?.date ?? date ?? words.today,

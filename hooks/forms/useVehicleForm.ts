@@ -17,8 +17,9 @@ import { type Task, useTask } from '../useTask';
 import { useVehicleCommands } from '../useVehicleCommands';
 import { useFormExit } from './useFormExit';
 import { type PhotoChooser, usePhotoChoice } from './usePhotoChoice';
+import { validateForm } from './validateForm';
 import { promptsBeforeSaving } from './vehiclePrompts';
-import { vehicleResolver } from './vehicleSchema';
+import { createVehicleSchema } from './vehicleSchema';
 import { toVehicleValues, type VehicleValues } from './vehicleValues';
 
 interface VehicleForm {
@@ -53,7 +54,10 @@ export function useVehicleForm({ vehicleId, onSaved, onGone }: VehicleFormOption
     toVehicleValues(original, { unit: settings.unit, currency }, format),
   );
 
-  const form = useForm({ resolver: vehicleResolver(format), defaultValues });
+  const form = useForm<VehicleValues, unknown, VehicleEntry>({
+    resolver: (values) => validateForm(createVehicleSchema(values, format), values),
+    defaultValues,
+  });
   const photo = usePhotoChoice(() => ({ vehicleId: id, values: form.getValues() }), draft !== null);
   const exit = useFormExit(useFormState(form).isDirty || photo.choice.kind !== 'unchanged');
 

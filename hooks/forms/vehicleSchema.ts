@@ -1,5 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { Resolver } from 'react-hook-form';
 import * as v from 'valibot';
 
 import type { VehicleEntry } from '@/actions/vehicles';
@@ -76,8 +74,8 @@ export function allowance(
   };
 }
 
-/** Lease fields count only in lease mode, and some are read in the light of others. */
-function vehicleSchema(
+/** Lease fields are validated only if `values.leased` is set. Some depend on other `values`. */
+export function createVehicleSchema(
   values: VehicleValues,
   format: Format,
 ): v.GenericSchema<Partial<VehicleValues>, VehicleEntry> {
@@ -111,11 +109,4 @@ function vehicleSchema(
       }),
     ),
   );
-}
-
-export function vehicleResolver(format: Format): Resolver<VehicleValues, unknown, VehicleEntry> {
-  return (values, ...rest) => {
-    const schema = vehicleSchema(values, format) as v.GenericSchema<VehicleValues, VehicleEntry>;
-    return valibotResolver(schema)(values, ...rest);
-  };
 }
