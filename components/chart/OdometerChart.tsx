@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { type GestureResponderEvent, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { colors } from '@/constants/tokens';
@@ -34,7 +33,7 @@ interface OdometerChartProps {
   onSelect: (index: number) => void;
 }
 
-function summarise({ points }: ChartSeries, unit: Unit, words: Wording): string {
+function describeChart({ points }: ChartSeries, unit: Unit, words: Wording): string {
   const [from, to] = [points[0], points.at(-1)].map(
     (point) => point && `${words.distance(point.odometer, unit)} on ${formatDay(point.date)}`,
   );
@@ -56,43 +55,40 @@ export function OdometerChart({
   const plot = width > 0 ? layOut(series, width / zoom, height / zoom, words) : null;
   const { expected } = series;
 
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(12)
-    .onEnd(
-      ({ x, y }) =>
-        plot && onSelect(nearestPoint(plot, series.points, { x: x / zoom, y: y / zoom })),
-    );
+  function selectNearestPoint({ nativeEvent }: GestureResponderEvent): void {
+    if (!plot) return;
+    const position = { x: nativeEvent.locationX / zoom, y: nativeEvent.locationY / zoom };
+    onSelect(nearestPoint(plot, series.points, position));
+  }
 
   return (
     <>
-      <GestureHandlerRootView style={{ height }}>
-        <GestureDetector gesture={tap} touchAction="pan-y">
-          <View
-            accessible
-            role="img"
-            aria-label={summarise(series, unit, words)}
-            collapsable={false}
-            onLayout={onLayout}
-            style={{ height }}
-          >
-            {plot && (
-              <Svg width={width} height={height} viewBox={`0 0 ${width / zoom} ${height / zoom}`}>
-                <Axes plot={plot} />
-                <Lines plot={plot} series={series} />
-                <Circle
-                  cx={plot.x(selected.day)}
-                  cy={plot.y(selected.odometer)}
-                  r={9}
-                  fill="none"
-                  stroke={colors.ink}
-                  strokeWidth={2}
-                />
-              </Svg>
-            )}
-          </View>
-        </GestureDetector>
-      </GestureHandlerRootView>
+      <View
+        accessible
+        role="img"
+        aria-label={describeChart(series, unit, words)}
+        onLayout={onLayout}
+        // The enclosing ScrollView takes over the responder on a scroll, so only a tap is released.
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={selectNearestPoint}
+        // `box-only` makes `locationX` and `locationY` relative to this view, not to an SVG shape.
+        style={{ height, pointerEvents: 'box-only' }}
+      >
+        {plot && (
+          <Svg width={width} height={height} viewBox={`0 0 ${width / zoom} ${height / zoom}`}>
+            <Axes plot={plot} />
+            <Lines plot={plot} series={series} />
+            <Circle
+              cx={plot.x(selected.day)}
+              cy={plot.y(selected.odometer)}
+              r={9}
+              fill="none"
+              stroke={colors.ink}
+              strokeWidth={2}
+            />
+          </Svg>
+        )}
+      </View>
       {expected && (
         <Legend
           keys={[

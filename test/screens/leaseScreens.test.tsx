@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { colors } from '@/constants/tokens';
 
@@ -80,19 +80,38 @@ test('the contract summary speaks its gauge, and explains it with the user’s n
   ).toBeOnTheScreen();
 });
 
-test('the chart is drawn in both colours, and its points can be stepped through', async () => {
+async function openChart() {
   await openDashboard();
   await tap('Chart');
-  fireEvent(screen.getByLabelText(/^Odometer chart/), 'layout', {
-    nativeEvent: { layout: { width: 320 } },
-  });
+  const chart = screen.getByLabelText(/^Odometer chart/);
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  return chart;
+}
+
+test('the chart draws a green segment under pace and a red segment over pace', async () => {
+  await openChart();
   expect(screen.UNSAFE_getAllByType(Path).map(({ props }) => props.stroke)).toEqual([
     colors.under,
     colors.over,
   ]);
+});
 
+test('the chart selects its last point by default', async () => {
+  await openChart();
+  expect(screen.getByText('+5,000 km vs expected')).toBeVisible();
   expect(button('Next point')).toBeDisabled();
+});
+
+test('"Previous point" selects the preceding point of the chart', async () => {
+  await openChart();
   await tap('Previous point');
+  expect(screen.getByText('−2,438 km vs expected')).toBeVisible();
+});
+
+test('a tap on the chart selects the nearest point', async () => {
+  const chart = await openChart();
+  const { cx, cy } = screen.UNSAFE_getAllByType(Circle)[0].props;
+  fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: cx + 8, locationY: cy - 8 } });
   expect(screen.getByText('−2,438 km vs expected')).toBeVisible();
 });
 
