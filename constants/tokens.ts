@@ -41,6 +41,9 @@ export const widths = {
   page: 1120,
 } as const;
 
+/** A window lower than this is a phone in landscape, or a split screen. */
+export const SHORT_WINDOW_HEIGHT = 500;
+
 export const GUTTER = 20;
 
 /** A spring comes to rest in one and a half times its `duration`: 300 ms. */

@@ -1,11 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
-import { widths } from '@/constants/tokens';
+import { SHORT_WINDOW_HEIGHT, widths } from '@/constants/tokens';
 
 interface Layout {
   width: number;
   height: number;
   fontScale: number;
+  isShort: boolean;
   isSmall: boolean;
   isTablet: boolean;
   isWide: boolean;
@@ -18,6 +19,7 @@ export function useLayout(): Layout {
     width,
     height,
     fontScale,
+    isShort: height < SHORT_WINDOW_HEIGHT,
     isSmall: width < widths.small,
     isTablet: width >= widths.tablet,
     isWide: width >= widths.wide,

@@ -8,17 +8,18 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/tokens';
+import { useLayout } from '@/hooks/useLayout';
 
 import { Footer } from '../page/Footer';
 import { Reveal } from './reveal';
 
-/** Between the caret and the keyboard: the footer, and a message of a few lines. */
-const ROOM_UNDER_CARET = 190;
+/** Distance from the caret to the keyboard. It fits the footer and a multi-line error message. */
+const CARET_OFFSET = 190;
 
 const ROOM_ABOVE_FIELD = 12;
 
 interface FormBodyProps {
-  /** Stays above the keyboard. */
+  /** Stays above the keyboard, except in a short window, where it would cover the focused field. */
   footer?: ReactNode;
   /** As wide as a page, rather than as a form. */
   wide?: boolean;
@@ -27,6 +28,7 @@ interface FormBodyProps {
 
 export function FormBody({ footer, wide = false, children }: FormBodyProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { isShort } = useLayout();
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
 
@@ -41,7 +43,7 @@ export function FormBody({ footer, wide = false, children }: FormBodyProps): Rea
     <Reveal value={reveal}>
       <KeyboardAwareScrollView
         ref={scroller}
-        bottomOffset={ROOM_UNDER_CARET}
+        bottomOffset={isShort ? GUTTER : CARET_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER }}
       >
@@ -54,7 +56,7 @@ export function FormBody({ footer, wide = false, children }: FormBodyProps): Rea
         </View>
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+        <KeyboardStickyView enabled={!isShort} offset={{ opened: bottom }}>
           <Footer>{footer}</Footer>
         </KeyboardStickyView>
       )}
