@@ -5,18 +5,17 @@ import { useLayout } from '@/hooks/useLayout';
 import { useStanding } from '@/hooks/useStanding';
 import { useWording } from '@/hooks/useWording';
 import type { VehicleRecord } from '@/rules/records';
-import { currentOdometer, vehicleName } from '@/rules/vehicle';
+import { vehicleName } from '@/rules/vehicle';
 
 import { CapBar } from '../lease/CapBar';
 import { verdictChip } from '../lease/marks';
 import { remainingPhrase } from '../lease/phrases';
 import { Chip } from '../ui/Chip';
-import { Distance } from '../ui/Distance';
 import { Icon } from '../ui/Icon';
-import { Labelled } from '../ui/Labelled';
 import { Spread } from '../ui/Spread';
 import { Text } from '../ui/Text';
 import { VehiclePhoto } from '../vehicle/VehiclePhoto';
+import { OdometerRow } from './OdometerRow';
 
 interface VehicleCardProps {
   record: VehicleRecord;
@@ -82,33 +81,11 @@ export function VehicleCard({
           </>
         )}
       </Pressable>
-
-      <View className="mx-3 mb-3 rounded-card bg-well py-2 pl-4 pr-2">
-        <Spread>
-          {/* Part of the card for a thumb, but no second button for a screen reader. */}
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => onOpen(vehicle.id)}
-            className="max-w-full grow"
-          >
-            <Labelled label="Odometer">
-              <Distance value={currentOdometer(record)} unit={vehicle.unit} />
-            </Labelled>
-          </Pressable>
-          <Pressable
-            role="button"
-            aria-label={`Add reading for ${name}`}
-            onPress={() => onAddReading(vehicle.id)}
-            className="min-h-12 flex-row items-center gap-1 rounded-control border border-accent-edge bg-accent-wash pl-3 pr-4 active:opacity-70"
-          >
-            <Icon name="add" color="accent" />
-            <Text variant="label" color="accent">
-              Reading
-            </Text>
-          </Pressable>
-        </Spread>
-      </View>
+      <OdometerRow
+        record={record}
+        onOpen={() => onOpen(vehicle.id)}
+        onAddReading={() => onAddReading(vehicle.id)}
+      />
     </View>
   );
 }
