@@ -5,6 +5,7 @@ import { formatISO } from 'date-fns/formatISO';
 /** A calendar day, `YYYY-MM-DD`, never an instant. Days compare and sort as strings. */
 export type Day = string;
 
+export const DAYS_PER_WEEK = 7;
 export const DAYS_PER_MONTH = 30.4375;
 
 const MS_PER_DAY = 86_400_000;
@@ -13,10 +14,6 @@ const DAY_SHAPE = /^[12]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 /** Days since 1970. Counted in UTC, where every day has 24 hours. */
 export function dayNumber(day: Day): number {
   return Date.parse(day) / MS_PER_DAY;
-}
-
-export function dayFromNumber(number: number): Day {
-  return new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 export function isDay(text: string): boolean {
@@ -30,7 +27,7 @@ export function daysBetween(from: Day, to: Day): number {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return dayFromNumber(dayNumber(day) + days);
+  return new Date((dayNumber(day) + days) * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 /** The day that an instant falls on, where the device is. */

@@ -1,4 +1,4 @@
-import { addDays, type Day, DAYS_PER_MONTH } from './calendar';
+import { addDays, type Day, DAYS_PER_MONTH, DAYS_PER_WEEK } from './calendar';
 import { chargeFor } from './figures';
 import type { Lease } from './records';
 import type { LeaseStanding, Verdict } from './standing';
@@ -37,7 +37,12 @@ export interface TripCheck {
 /** Null while there is nothing to plan from, or no time left to plan for. */
 export function planAhead({ lease, state, verdict }: LeaseStanding): Plan | null {
   if (!verdict || state === 'ended' || verdict.daysLeft === 0) return null;
-  return { lease, verdict, budget: budgetFrom(verdict), recovery: recoveryFrom(lease, verdict) };
+  return {
+    lease,
+    verdict,
+    budget: calculateBudget(verdict),
+    recovery: recoveryFrom(lease, verdict),
+  };
 }
 
 /** A trip on top of the usual driving. */
@@ -48,11 +53,18 @@ export function checkTrip({ lease, verdict }: Plan, trip: number): TripCheck {
   return { excess, charge, addedCharge };
 }
 
-function budgetFrom({ remaining, daysLeft: days }: Verdict): Budget {
+function calculateBudget({ remaining, daysLeft: days }: Verdict): Budget {
   const distance = Math.max(0, remaining);
-  // A period longer than the time left gets no more than the distance left.
-  const share = (period: number): number => Math.floor((distance * Math.min(period, days)) / days);
-  return { distance, days, perDay: share(1), perWeek: share(7), perMonth: share(DAYS_PER_MONTH) };
+  // `periodDays` is clamped to `days`, so the result never exceeds `distance`.
+  const prorateDistance = (periodDays: number): number =>
+    Math.floor((distance * Math.min(periodDays, days)) / days);
+  return {
+    distance,
+    days,
+    perDay: prorateDistance(1),
+    perWeek: prorateDistance(DAYS_PER_WEEK),
+    perMonth: prorateDistance(DAYS_PER_MONTH),
+  };
 }
 
 function recoveryFrom({ cap, startDate }: Lease, verdict: Verdict): Recovery | null {

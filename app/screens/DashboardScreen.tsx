@@ -37,7 +37,7 @@ const CHART_HEIGHT = 220;
 export function Dashboard({ record }: { record: VehicleRecord }): ReactNode {
   const { navigate } = useNavigation<Navigation>();
   const { isTablet, isWide } = useLayout();
-  const { bringBack } = useVehicleCommands();
+  const { archive, bringBack } = useVehicleCommands();
   const today = useToday();
   const standing = useStanding(record);
 
@@ -75,7 +75,13 @@ export function Dashboard({ record }: { record: VehicleRecord }): ReactNode {
           first={
             <>
               <OdometerCard record={record} standing={standing} />
-              {standing && <StandingNotice standing={standing} onAddReading={addReading} />}
+              {standing && (
+                <StandingNotice
+                  standing={standing}
+                  onAddReading={addReading}
+                  onArchive={archived ? undefined : () => archive(record)}
+                />
+              )}
               <View className="flex-row flex-wrap gap-2">
                 <Tile
                   icon="list"

@@ -11,20 +11,26 @@ interface StandingNoticeProps {
   standing: LeaseStanding;
   /** With a date, for a reading on another day than today. */
   onAddReading: (date?: Day) => void;
+  /** If set, offered once the contract has ended and has a reading on its end date. */
+  onArchive?: () => void;
 }
 
-/** Says when the figures lack a reading, and leads to it. */
-export function StandingNotice({ standing, onAddReading }: StandingNoticeProps): ReactNode {
+/** Prompts the next action for `standing`: adding a missing reading, or archiving the vehicle. */
+export function StandingNotice({
+  standing,
+  onAddReading,
+  onArchive,
+}: StandingNoticeProps): ReactNode {
   const words = useWording();
   const { lease, state, verdict, stale } = standing;
-  const whyGreen =
+  const staleWarning =
     verdict && isFalselyGreen(standing)
-      ? `The figures are green only because they assume no driving since ${words.day(verdict.reading.date)}, when you were over pace.`
+      ? `You were over pace on ${words.day(verdict.reading.date)}: any figure in green assumes no driving since.`
       : null;
 
   if (state === 'ended') {
     const isFinal = verdict && !stale;
-    const caveat = whyGreen ?? 'There is no reading for that day.';
+    const caveat = staleWarning ?? 'There is no reading for that day.';
     return (
       <Notice
         icon="flag"
@@ -32,7 +38,7 @@ export function StandingNotice({ standing, onAddReading }: StandingNoticeProps):
         message={`Figures are frozen at ${formatDay(lease.endDate)}.${isFinal ? '' : ` ${caveat}`}`}
         action={
           isFinal
-            ? undefined
+            ? onArchive && { label: 'Returned it? Archive it', onPress: onArchive }
             : { label: 'Add final reading', onPress: () => onAddReading(lease.endDate) }
         }
       />
@@ -49,11 +55,11 @@ export function StandingNotice({ standing, onAddReading }: StandingNoticeProps):
     );
   }
   return (
-    whyGreen && (
+    staleWarning && (
       <Notice
         icon="time"
         title="Time for a new reading"
-        message={whyGreen}
+        message={staleWarning}
         action={{ label: 'Add reading now', onPress: onAddReading }}
       />
     )

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useWording } from '@/hooks/useWording';
+import { DAYS_PER_MONTH, DAYS_PER_WEEK } from '@/rules/calendar';
 import type { Plan } from '@/rules/planning';
 import type { Unit } from '@/rules/records';
 import { formatDay } from '@/utils/dates';
@@ -25,7 +26,7 @@ export function BudgetCard({ plan: { lease, verdict, budget }, unit }: PlanProps
 
   return (
     <HeroCard>
-      <Labelled label="Budget per week">
+      <Labelled label={budget.days < DAYS_PER_WEEK ? 'Budget until the end' : 'Budget per week'}>
         <Distance hero value={budget.perWeek} unit={unit} color="accent" />
       </Labelled>
       <Text color="soft">
@@ -35,7 +36,9 @@ export function BudgetCard({ plan: { lease, verdict, budget }, unit }: PlanProps
       </Text>
       <Rule />
       <Fact label="Per day" value={words.distance(budget.perDay, unit)} />
-      <Fact label="Per month" value={words.distance(budget.perMonth, unit)} />
+      {budget.days > DAYS_PER_MONTH && (
+        <Fact label="Per month" value={words.distance(budget.perMonth, unit)} />
+      )}
     </HeroCard>
   );
 }

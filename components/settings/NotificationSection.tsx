@@ -28,12 +28,7 @@ export function NotificationSection({ onOpenSettings }: { onOpenSettings: () => 
         <Text color="soft">
           Each leased vehicle has its own monthly reminder. Turn it on under Edit vehicle.
         </Text>
-        <Button
-          variant="secondary"
-          icon="open-outline"
-          label="Open system settings"
-          onPress={onOpenSettings}
-        />
+        <Button variant="secondary" label="Open system settings" onPress={onOpenSettings} />
       </Card>
     </Section>
   );

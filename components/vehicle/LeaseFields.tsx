@@ -55,7 +55,7 @@ export function LeaseFields(): ReactNode {
         suffix={unit}
         hint={`What it showed ${startDate ? `on ${formatDay(startDate)}, ` : 'on '}the lease’s first day: about 0 for a new car. You add today’s reading after saving.`}
       />
-      <ChoiceField name="allowancePeriod" label="Mileage is agreed" options={PERIODS} />
+      <ChoiceField name="allowancePeriod" label="Your contract’s mileage" options={PERIODS} />
       <TextField
         name="allowance"
         label={values.allowancePeriod === 'total' ? 'Total cap' : 'Yearly allowance'}

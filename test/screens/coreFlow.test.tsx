@@ -165,5 +165,7 @@ test('today moves on return to the app, and the verdict stays with its reading',
     screen.getByLabelText('Estimated excess cost: 0.00, if not driven since 1 Jan'),
   ).toBeVisible();
   expect(screen.getByText(/over pace at that reading.*1,000\.00/)).toBeVisible();
-  expect(screen.getByText(/green only because they assume no driving since 1 Jan/)).toBeVisible();
+  expect(
+    screen.getByText(/over pace on 1 Jan: any figure in green assumes no driving/),
+  ).toBeVisible();
 });

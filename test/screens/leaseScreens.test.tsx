@@ -69,6 +69,24 @@ test('an ended contract without a final reading offers one on its end date', asy
   expect(screen.getByLabelText('Date')).toHaveDisplayValue('2027-01-01');
 });
 
+test('an ended contract with a final reading offers to archive the vehicle', async () => {
+  setToday('2027-02-01');
+  const services = await openDashboard(
+    aRecord({ lease: aLease(), readings: [['2027-01-01', 29100]] }),
+  );
+  await tap('Returned it? Archive it', 'Archive');
+  expect(await services.stored()).toMatchObject([{ vehicle: { archived: true } }]);
+  expect(screen.queryByText('Returned it? Archive it')).toBeNull();
+});
+
+test('the budget omits the week and the month when only 3 days are left', async () => {
+  setToday('2026-12-29');
+  await openDashboard(aRecord({ lease: aLease(), readings: [['2026-12-29', 29940]] }));
+  await tap(/^You can drive 60 km more/);
+  expect(screen.getByLabelText('Per day: 20 km')).toBeVisible();
+  expect(screen.queryByText(/per (week|month)/i)).toBeNull();
+});
+
 test('the contract summary speaks its gauge, and explains it with the user’s numbers', async () => {
   await openDashboard();
   await tap('Contract summary');
