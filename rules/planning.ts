@@ -53,6 +53,11 @@ export function checkTrip({ lease, verdict }: Plan, trip: number): TripCheck {
   return { excess, charge, addedCharge };
 }
 
+/** Whether less than a week is left, in which case `budget.perWeek` equals `budget.distance`. */
+export function isFinalWeek(budget: Budget): boolean {
+  return budget.days < DAYS_PER_WEEK;
+}
+
 function calculateBudget({ remaining, daysLeft: days }: Verdict): Budget {
   const distance = Math.max(0, remaining);
   // `periodDays` is clamped to `days`, so the result never exceeds `distance`.

@@ -68,7 +68,7 @@ export function OdometerChart({
         role="img"
         aria-label={describeChart(series, unit, words)}
         onLayout={onLayout}
-        // The enclosing ScrollView takes over the responder on a scroll, so only a tap is released.
+        // The enclosing ScrollView takes over the responder on a scroll, which selects no point.
         onStartShouldSetResponder={() => true}
         onResponderRelease={selectNearestPoint}
         // `box-only` makes `locationX` and `locationY` relative to this view, not to an SVG shape.

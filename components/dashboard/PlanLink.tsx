@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useWording } from '@/hooks/useWording';
-import { DAYS_PER_WEEK } from '@/rules/calendar';
-import type { Budget, Plan } from '@/rules/planning';
+import { type Budget, isFinalWeek, type Plan } from '@/rules/planning';
 import type { Unit } from '@/rules/records';
 import type { Format } from '@/utils/format';
 
@@ -17,8 +16,7 @@ interface PlanLinkProps {
 
 function formatBudgetTitle(budget: Budget, unit: Unit, format: Format): string {
   if (budget.distance === 0) return 'Your allowance is used up';
-  if (budget.days < DAYS_PER_WEEK)
-    return `You can drive ${format.distance(budget.distance, unit)} more`;
+  if (isFinalWeek(budget)) return `You can drive ${format.distance(budget.distance, unit)} more`;
   return `You can drive ${format.distance(budget.perWeek, unit)} a week`;
 }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useWording } from '@/hooks/useWording';
-import { DAYS_PER_MONTH, DAYS_PER_WEEK } from '@/rules/calendar';
-import type { Plan } from '@/rules/planning';
+import { DAYS_PER_MONTH } from '@/rules/calendar';
+import { isFinalWeek, type Plan } from '@/rules/planning';
 import type { Unit } from '@/rules/records';
 import { formatDay } from '@/utils/dates';
 
@@ -26,7 +26,7 @@ export function BudgetCard({ plan: { lease, verdict, budget }, unit }: PlanProps
 
   return (
     <HeroCard>
-      <Labelled label={budget.days < DAYS_PER_WEEK ? 'Budget until the end' : 'Budget per week'}>
+      <Labelled label={isFinalWeek(budget) ? 'Budget until the end' : 'Budget per week'}>
         <Distance hero value={budget.perWeek} unit={unit} color="accent" />
       </Labelled>
       <Text color="soft">
